@@ -1,0 +1,19 @@
+import { RecoveryNotice } from '../../components/RecoveryNotice';
+import { useStoreState } from '../../hooks/useAppStore';
+import { selectIsPro } from '../../store/selectors';
+import { TabScreen } from '../../ui/TabScreen';
+import { LockedCalendar } from './LockedCalendar';
+import { MonthView } from './MonthView';
+
+export function CalendarScreen() {
+  const isPro = useStoreState(selectIsPro);
+  const hasFault = useStoreState(state => state.faults.entries !== undefined);
+  if (isPro && !hasFault) {
+    return <MonthView />;
+  }
+  return (
+    <TabScreen title="Calendar" subtitle="Your months at a glance">
+      {isPro ? <RecoveryNotice consequence="Your calendar cannot be shown." /> : <LockedCalendar />}
+    </TabScreen>
+  );
+}
