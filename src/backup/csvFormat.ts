@@ -15,14 +15,22 @@ export type CsvColumn = (typeof CSV_COLUMNS)[number];
 export const BYTE_ORDER_MARK = '\uFEFF';
 
 /** Characters that start a spreadsheet formula, and the apostrophe that escapes them. */
-const ESCAPED_PREFIX_PATTERN = /^[=+\-@\t\r']/;
+const FORMULA_PATTERN = /^[=+\-@\t\r']/;
 
-export function escapeFormula(note: string): string {
-  return ESCAPED_PREFIX_PATTERN.test(note) ? `'${note}` : note;
+/** Whole notes such as 007, 1/2, 12:30 or TRUE, which a spreadsheet converts even when quoted. */
+const VALUE_PATTERN = /^(?:(?=\D*\d)[\d .,:/%$€£()-]+(?:e[+-]?\d+|[ap]m)?|true|false)$/i;
+
+function needsEscape(note: string): boolean {
+  return FORMULA_PATTERN.test(note) || VALUE_PATTERN.test(note);
 }
 
-/** Removes only an apostrophe that escapeFormula would have added, so "'til late" stays intact. */
-export function unescapeFormula(cellText: string): string {
+/** A leading apostrophe keeps the note text in a spreadsheet. */
+export function escapeNote(note: string): string {
+  return needsEscape(note) ? `'${note}` : note;
+}
+
+/** Removes only an apostrophe that escapeNote would have added, so "'til late" stays intact. */
+export function unescapeNote(cellText: string): string {
   const remainder = cellText.slice(1);
-  return cellText.startsWith("'") && ESCAPED_PREFIX_PATTERN.test(remainder) ? remainder : cellText;
+  return cellText.startsWith("'") && needsEscape(remainder) ? remainder : cellText;
 }

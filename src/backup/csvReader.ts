@@ -7,7 +7,7 @@ import { InvalidFileError, type DateOrder, type ParseResult } from './backup';
 import { collectDays, type LocatedDay } from './collectDays';
 import { parseMinutesCell, parseTimeCell } from './csvCells';
 import { detectDateOrder, isDateInAnyOrder, parseDateCell } from './csvDates';
-import { CSV_COLUMNS, unescapeFormula, type CsvColumn } from './csvFormat';
+import { CSV_COLUMNS, unescapeNote, type CsvColumn } from './csvFormat';
 import { readCsvTable, type CsvRow } from './csvTable';
 
 const MAX_QUOTED_LENGTH = 30;
@@ -97,7 +97,7 @@ function readValues(row: CsvRow, date: DateKey, settings: SettingsValues): Entry
     endMin,
     breakMin: readMinutes(row, 'breakMin') ?? 0,
     expectedMin: readMinutes(row, 'expectedMin') ?? getExpectedMin(settings, date),
-    note: row.cells.note === '' ? null : unescapeFormula(row.cells.note),
+    note: row.cells.note === '' ? null : unescapeNote(row.cells.note),
   };
   const violation = validateEntryValues(values);
   if (violation) {

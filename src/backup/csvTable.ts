@@ -32,10 +32,12 @@ interface Header {
   /** Undefined for a column that the importer ignores. */
   columns: (CsvColumn | undefined)[];
   requiredCount: number;
+  /** Every delimiter is followed by a space, as people type lists. */
+  isPadded: boolean;
 }
 
 function matchColumn(cellText: string): CsvColumn | undefined {
-  return COLUMNS_BY_NAME.get(cellText.toLowerCase().replace(/[^a-z0-9]/g, ''));
+  return COLUMNS_BY_NAME.get(cellText.toLowerCase().replace(/[\s_()-]/g, ''));
 }
 
 /** Finds the row, and the delimiter, that yields the most required column names. */
@@ -47,7 +49,8 @@ function findHeader(text: string): Header | undefined {
       const columns = cells.map(matchColumn);
       const requiredCount = REQUIRED_COLUMNS.filter(column => columns.includes(column)).length;
       if (requiredCount > (best?.requiredCount ?? 1)) {
-        best = { delimiter, rowIndex, columns, requiredCount };
+        const isPadded = cells.slice(1).every(cellText => cellText.startsWith(' '));
+        best = { delimiter, rowIndex, columns, requiredCount, isPadded };
       }
       if (requiredCount === REQUIRED_COLUMNS.length) {
         return best;
@@ -79,6 +82,12 @@ function readHeader(text: string): Header {
     );
   }
   return header;
+}
+
+/** Papa recognizes a quoted cell only directly after the delimiter. */
+function removePadding(text: string, delimiter: string): string {
+  const pattern = new RegExp(`"[^"]*"|${delimiter} +`, 'g');
+  return text.replace(pattern, match => (match.startsWith('"') ? match : delimiter));
 }
 
 function isBlank(cellText: string): boolean {
@@ -154,7 +163,8 @@ export function readCsvTable(fileText: string): CsvTable {
   // Papa splits on one line ending, and rows added by hand often use the other.
   const text = fileText.replaceAll('\r\n', '\n');
   const header = readHeader(text);
-  const { records, lineBreak } = parseRecords(text, header);
+  const unpaddedText = header.isPadded ? removePadding(text, header.delimiter) : text;
+  const { records, lineBreak } = parseRecords(unpaddedText, header);
   const rows: CsvRow[] = [];
   records.forEach((record, index) => {
     if (index > header.rowIndex && !record.every(isBlank)) {

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { serializeClockTime } from '../domain/clockTime';
 import { getDiffMin, getWorkedMin, type DayEntry } from '../domain/entry';
-import { BYTE_ORDER_MARK, CSV_COLUMNS, escapeFormula } from './csvFormat';
+import { BYTE_ORDER_MARK, CSV_COLUMNS, escapeNote } from './csvFormat';
 
 const RECORD_END = '\r\n';
 const QUOTED_COLUMNS = CSV_COLUMNS.map(column => column === 'note');
@@ -16,7 +16,7 @@ function createRow(entry: DayEntry): (string | number | null)[] {
     getWorkedMin(entry),
     entry.expectedMin,
     getDiffMin(entry),
-    entry.note === null ? null : escapeFormula(entry.note.toWellFormed()),
+    entry.note === null ? null : escapeNote(entry.note.toWellFormed()),
   ];
 }
 
