@@ -29,7 +29,7 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   const { color, shadow } = useScheme();
   const cardStyle = useCardStyle();
-  const bottom = useTabBarOffset();
+  const offset = useTabBarOffset();
   const tabPercent = 100 / state.routes.length;
   const indicatorPercent = useAnimatedValue(state.index * tabPercent);
   const indicatorStyle = useAnimatedStyle(() => ({ left: `${indicatorPercent.get()}%` }));
@@ -42,7 +42,14 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   }
 
   return (
-    <View style={[styles.frame, { bottom }]}>
+    <View style={[styles.frame, { paddingBottom: offset }]}>
+      {/* Hides the strip of content that would show between the bar and the edge of the screen. */}
+      <View
+        style={[
+          styles.frame,
+          { height: offset + cornerRadius.tabBar, backgroundColor: color.background },
+        ]}
+      />
       <View style={layout.column}>
         <View role="tablist" style={[cardStyle, styles.bar, { boxShadow: shadow.floating }]}>
           {state.routes.map((route, index) => {
@@ -76,7 +83,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  frame: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   bar: { height: size.tabBar, flexDirection: 'row', borderRadius: cornerRadius.tabBar },
   tab: {
     flex: 1,

@@ -41,11 +41,7 @@ export function Chip({
       ]}
       pressedStyle={{ backgroundColor: color[pressed] }}
     >
-      <AppText
-        preset="secondaryStrong"
-        color={isDisabled ? 'textSecondary' : foreground}
-        isCentered
-      >
+      <AppText preset="chip" color={isDisabled ? 'textSecondary' : foreground} isCentered>
         {text}
       </AppText>
     </PressableScale>

@@ -14,6 +14,7 @@ import { PageHeader } from './PageHeader';
 import { RoundButton } from './RoundButton';
 import { useScheme } from './SchemeProvider';
 import { size, spacing } from './tokens';
+import { useIsScrolled } from './useIsScrolled';
 
 interface ModalScreenProps extends PropsWithChildren {
   title?: string;
@@ -36,6 +37,7 @@ export function ModalScreen({
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, scrollProps] = useIsScrolled();
   useReportBottomInset(footerHeight + insets.bottom);
 
   // An iOS modal is a sheet that already starts below the status bar.
@@ -48,15 +50,15 @@ export function ModalScreen({
         { paddingTop, paddingBottom: insets.bottom, backgroundColor: color.background },
       ]}
     >
-      <View style={layout.column}>
-        <PageHeader
-          preset="subtitle"
-          title={title}
-          subtitle={subtitle}
-          action={<RoundButton label="Close" glyph={X} onPress={navigation.goBack} />}
-        />
-      </View>
+      <PageHeader
+        isScrolled={isScrolled}
+        preset="subtitle"
+        title={title}
+        subtitle={subtitle}
+        action={<RoundButton label="Close" glyph={X} onPress={navigation.goBack} />}
+      />
       <KeyboardAwareScrollView
+        {...scrollProps}
         tabIndex={0}
         bottomOffset={footerHeight + size.fieldErrorClearance}
         keyboardShouldPersistTaps="handled"

@@ -1,23 +1,18 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { useScheme } from './SchemeProvider';
-import { cornerRadius, spacing, TONES } from './tokens';
+import { cornerRadius, spacing } from './tokens';
 import { useAnnouncement } from './useAnnouncement';
 
-export function Notice({ message, isError = false }: { message: string; isError?: boolean }) {
+export function Notice({ message }: { message: string }) {
   const { color } = useScheme();
-  const tone = TONES[isError ? 'negative' : 'accent'];
   useAnnouncement(message);
   return (
-    <View
-      role={isError ? 'alert' : 'status'}
-      style={[styles.notice, { backgroundColor: color[tone.background] }]}
-    >
-      <Icon glyph={isError ? CircleAlert : Info} color={tone.foreground} size={18} />
+    <View role="status" style={[styles.notice, { backgroundColor: color.accentTint }]}>
+      <Icon glyph={Info} color="accent" size={18} />
       <AppText preset="secondary" style={layout.fill}>
         {message}
       </AppText>

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { Pressable, StyleSheet, TextInput, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
 import { useScheme } from './SchemeProvider';
-import { cornerRadius, size, spacing, TEXT_PRESETS } from './tokens';
+import { cornerRadius, size, spacing, TEXT_PRESETS, COMPACT_MAX_SCALE } from './tokens';
 
 interface NumberInputProps {
   /** The accessible name. */
@@ -47,14 +47,14 @@ export function NumberInput({ label, unit, value, onChange, isInvalid, style }: 
         returnKeyType="done"
         keyboardAppearance={scheme.name}
         selectTextOnFocus
-        maxFontSizeMultiplier={TEXT_PRESETS.subtitle.maxScale}
+        maxFontSizeMultiplier={COMPACT_MAX_SCALE}
         style={[styles.input, TEXT_PRESETS.heading.style, { color: color.text }]}
       />
       <AppText
         aria-hidden
         preset="secondary"
         color="textSecondary"
-        maxFontSizeMultiplier={TEXT_PRESETS.figure.maxScale}
+        maxFontSizeMultiplier={COMPACT_MAX_SCALE}
       >
         {unit}
       </AppText>

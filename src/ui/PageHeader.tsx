@@ -2,39 +2,53 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { layout } from './layout';
-import { spacing, TEXT_PRESETS } from './tokens';
+import { useScheme } from './SchemeProvider';
+import { spacing, COMPACT_MAX_SCALE } from './tokens';
 
 export interface PageHeaderProps {
   title?: string;
   subtitle?: string;
   action?: ReactNode;
   preset?: 'title' | 'subtitle';
+  /** Draws the edge under which the content disappears. */
+  isScrolled?: boolean;
 }
 
-export function PageHeader({ title, subtitle, action, preset = 'title' }: PageHeaderProps) {
+export function PageHeader({
+  title,
+  subtitle,
+  action,
+  preset = 'title',
+  isScrolled = false,
+}: PageHeaderProps) {
+  const { color } = useScheme();
   return (
-    <View style={[layout.row, styles.header]}>
-      <View style={layout.fill}>
-        {title !== undefined && (
-          <AppText role="heading" preset={preset}>
-            {title}
-          </AppText>
-        )}
-        {subtitle !== undefined && (
-          <AppText
-            preset="secondary"
-            color="textSecondary"
-            maxFontSizeMultiplier={TEXT_PRESETS.subtitle.maxScale}
-          >
-            {subtitle}
-          </AppText>
-        )}
+    <View style={[styles.header, { borderColor: isScrolled ? color.divider : color.transparent }]}>
+      <View style={[layout.column, layout.row]}>
+        <View style={styles.titles}>
+          {title !== undefined && (
+            <AppText role="heading" preset={preset}>
+              {title}
+            </AppText>
+          )}
+          {subtitle !== undefined && (
+            <AppText
+              preset="secondary"
+              color="textSecondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={COMPACT_MAX_SCALE}
+            >
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {action}
       </View>
-      {action}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingLeft: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  header: { paddingTop: spacing.md, paddingBottom: spacing.sm, borderBottomWidth: 1 },
+  titles: { flex: 1, paddingLeft: spacing.xs },
 });

@@ -36,5 +36,5 @@ export function RowContent({
 }
 
 const styles = StyleSheet.create({
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 1 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 1 },
 });

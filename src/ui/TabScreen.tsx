@@ -11,6 +11,7 @@ import { layout } from './layout';
 
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { size, spacing } from './tokens';
+import { useIsScrolled } from './useIsScrolled';
 
 /** The distance from the bottom of the window to the floating tab bar. */
 export function useTabBarOffset(): number {
@@ -29,9 +30,7 @@ export function TabFrame({ children, ...headerProps }: PropsWithChildren<PageHea
   useReportBottomInset(useTabBarOffset() + size.tabBar);
   return (
     <View style={[layout.fill, { paddingTop: insets.top }]}>
-      <View style={layout.column}>
-        <PageHeader {...headerProps} />
-      </View>
+      <PageHeader {...headerProps} />
       {children}
     </View>
   );
@@ -40,10 +39,12 @@ export function TabFrame({ children, ...headerProps }: PropsWithChildren<PageHea
 export function TabScreen({ children, ...headerProps }: PropsWithChildren<PageHeaderProps>) {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentStyle = useTabContentStyle();
+  const [isScrolled, scrollProps] = useIsScrolled();
   useScrollToTop(scrollRef);
   return (
-    <TabFrame {...headerProps}>
+    <TabFrame {...headerProps} isScrolled={isScrolled}>
       <KeyboardAwareScrollView
+        {...scrollProps}
         ref={scrollRef}
         bottomOffset={size.fieldErrorClearance}
         keyboardShouldPersistTaps="handled"

@@ -12,7 +12,7 @@ import { IconTile } from './IconTile';
 import { layout } from './layout';
 import { useScheme } from './SchemeProvider';
 import { SlideIn } from './SlideIn';
-import { size, spacing, TEXT_PRESETS } from './tokens';
+import { size, spacing, COMPACT_MAX_SCALE } from './tokens';
 import { useAnnouncement } from './useAnnouncement';
 
 const TILES = {
@@ -51,7 +51,7 @@ export function ToastBanner({ kind, message, action, onDismiss }: ToastBannerPro
             <IconTile {...TILES[kind]} />
             <AppText
               preset="bodyStrong"
-              maxFontSizeMultiplier={TEXT_PRESETS.subtitle.maxScale}
+              maxFontSizeMultiplier={COMPACT_MAX_SCALE}
               style={layout.fill}
             >
               {message}

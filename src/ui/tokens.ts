@@ -111,10 +111,11 @@ interface TextPreset {
 export const TEXT_PRESETS = {
   display: { style: { fontSize: 60, fontWeight: '700', letterSpacing: -1.5 }, maxScale: 1 },
   title: { style: { fontSize: 28, fontWeight: '700', letterSpacing: -0.5 }, maxScale: 1.4 },
-  figure: { style: { fontSize: 26, fontWeight: '700', letterSpacing: -0.3 }, maxScale: 1.3 },
+  figure: { style: { fontSize: 26, fontWeight: '700', letterSpacing: -0.3 }, maxScale: 1.15 },
   subtitle: { style: { fontSize: 22, fontWeight: '700', letterSpacing: -0.3 }, maxScale: 1.5 },
   heading: { style: { fontSize: 17, fontWeight: '700' }, maxScale: 2 },
   button: { style: { fontSize: 16, fontWeight: '700' }, maxScale: 1.6 },
+  chip: { style: { fontSize: 15, fontWeight: '500' }, maxScale: 1.4 },
   rowTitle: { style: { fontSize: 16, fontWeight: '500' }, maxScale: 2 },
   body: { style: { fontSize: 15, lineHeight: 21 }, maxScale: 2 },
   bodyStrong: { style: { fontSize: 15, fontWeight: '700' }, maxScale: 2 },
@@ -130,3 +131,6 @@ export const TEXT_PRESETS = {
 } as const satisfies Record<string, TextPreset>;
 
 export type TextPresetName = keyof typeof TEXT_PRESETS;
+
+/** A lower cap for text in a bar or field that cannot grow without hiding other content. */
+export const COMPACT_MAX_SCALE = 1.4;

@@ -1,4 +1,5 @@
 import { useState, type PropsWithChildren } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppText } from '../../ui/AppText';
 import { ButtonPair } from '../../ui/ButtonPair';
 import { FieldError } from '../../ui/FieldError';
@@ -26,6 +27,8 @@ export function SettingSheet({
   children,
 }: SettingSheetProps) {
   const [hasFailed, setHasFailed] = useState(false);
+  // On a small phone the explanation would push the fields behind the keyboard.
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
 
   async function saveValue(onSaved: () => void) {
     const isSaved = valueMin !== null && (await onSave(valueMin)) !== false;
@@ -39,7 +42,7 @@ export function SettingSheet({
     <Sheet title={title} onCancel={onClose}>
       {dismiss => (
         <>
-          <AppText color="textSecondary">{explanation}</AppText>
+          {!isKeyboardVisible && <AppText color="textSecondary">{explanation}</AppText>}
           {children}
           <FieldError message={hasFailed ? 'Not saved. Try again.' : undefined} />
           <ButtonPair

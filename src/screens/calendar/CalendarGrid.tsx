@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { WEEKDAY_NAMES } from '../../domain/dateFormat';
 import { AppText } from '../../ui/AppText';
 import { layout } from '../../ui/layout';
-import { cornerRadius, spacing } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 
 interface CalendarGridProps<Cell> {
   /** Weeks of Monday to Sunday. A null cell stays empty. */
@@ -14,7 +14,7 @@ interface CalendarGridProps<Cell> {
 export function CalendarGrid<Cell>({ rows, renderCell }: CalendarGridProps<Cell>) {
   return (
     <View>
-      <View aria-hidden style={[gridStyles.row, gridStyles.weekdays]}>
+      <View aria-hidden style={[styles.row, styles.weekdays]}>
         {WEEKDAY_NAMES.map(name => (
           <AppText
             key={name}
@@ -28,7 +28,7 @@ export function CalendarGrid<Cell>({ rows, renderCell }: CalendarGridProps<Cell>
         ))}
       </View>
       {rows.map((cells, rowIndex) => (
-        <View key={rowIndex} style={gridStyles.row}>
+        <View key={rowIndex} style={styles.row}>
           {cells.map((cell, columnIndex) => (
             <View key={columnIndex} style={layout.fill}>
               {cell !== null && renderCell(cell)}
@@ -40,24 +40,7 @@ export function CalendarGrid<Cell>({ rows, renderCell }: CalendarGridProps<Cell>
   );
 }
 
-export const gridStyles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
+const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   weekdays: { paddingBottom: spacing.sm },
-  cell: {
-    height: 58,
-    margin: spacing.xxs,
-    alignItems: 'center',
-    paddingTop: spacing.xs,
-    borderRadius: cornerRadius.chip,
-  },
-  // The border replaces one unit of padding, so the day number stays on its baseline.
-  outlinedCell: { borderWidth: 1, borderStyle: 'dashed', paddingTop: spacing.xs - 1 },
-  dayNumber: {
-    minWidth: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: cornerRadius.round,
-  },
 });

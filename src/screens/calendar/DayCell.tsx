@@ -7,7 +7,7 @@ import { getDiffMin, getWorkedMin, getWorkHours, type DayEntry } from '../../dom
 import { AppText } from '../../ui/AppText';
 import { PressableScale } from '../../ui/PressableScale';
 import { useScheme } from '../../ui/SchemeProvider';
-import { gridStyles } from './CalendarGrid';
+import { gridStyles } from './gridStyles';
 import { Triangle } from './Legend';
 
 interface DayCellProps {

@@ -7,7 +7,8 @@ import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { useScheme } from '../../ui/SchemeProvider';
 import { spacing } from '../../ui/tokens';
-import { CalendarGrid, gridStyles } from './CalendarGrid';
+import { CalendarGrid } from './CalendarGrid';
+import { gridStyles } from './gridStyles';
 import { Triangle } from './Legend';
 
 type SampleCell = 'up' | 'down' | 'open' | 'free';

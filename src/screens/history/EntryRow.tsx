@@ -10,7 +10,7 @@ import { useStoreState } from '../../hooks/useAppStore';
 import { AppText } from '../../ui/AppText';
 import { PressableRow } from '../../ui/PressableRow';
 import { RowContent } from '../../ui/RowContent';
-import { TEXT_PRESETS } from '../../ui/tokens';
+import { TEXT_PRESETS, COMPACT_MAX_SCALE } from '../../ui/tokens';
 
 export const EntryRow = memo(({ entry }: { entry: DayEntry }) => {
   const { openEditor } = useAppNavigation();
@@ -36,7 +36,7 @@ export const EntryRow = memo(({ entry }: { entry: DayEntry }) => {
         >
           {abbreviateName(getWeekdayName(entry.date))}
         </AppText>
-        <AppText preset="heading" maxFontSizeMultiplier={TEXT_PRESETS.subtitle.maxScale}>
+        <AppText preset="heading" maxFontSizeMultiplier={COMPACT_MAX_SCALE}>
           {getDayOfMonth(entry.date)}
         </AppText>
       </View>

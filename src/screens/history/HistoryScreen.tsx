@@ -16,6 +16,7 @@ import { ListRow } from '../../ui/ListRow';
 import { RoundButton } from '../../ui/RoundButton';
 import { TabFrame, useTabContentStyle } from '../../ui/TabScreen';
 import { spacing } from '../../ui/tokens';
+import { useIsScrolled } from '../../ui/useIsScrolled';
 import { WeekSection } from './WeekSection';
 
 function renderWeek({ item }: ListRenderItemInfo<HistoryWeek>) {
@@ -61,6 +62,7 @@ export function HistoryScreen() {
   const { entries, today, isPro } = useAccessContext();
   const contentStyle = useTabContentStyle();
   const listRef = useRef<FlatList<HistoryWeek>>(null);
+  const [isScrolled, scrollProps] = useIsScrolled();
   useScrollToTop(listRef);
 
   const firstVisibleDate = getFirstAccessibleDate(today, isPro);
@@ -73,6 +75,7 @@ export function HistoryScreen() {
   return (
     <TabFrame
       title="History"
+      isScrolled={isScrolled}
       subtitle={isPro ? 'Every day you have logged' : `Last ${FREE_WINDOW_DAY_COUNT} days`}
       action={
         <RoundButton
@@ -85,6 +88,7 @@ export function HistoryScreen() {
     >
       <FlatList
         ref={listRef}
+        {...scrollProps}
         data={weeks}
         renderItem={renderWeek}
         keyExtractor={getWeekKey}

@@ -67,7 +67,7 @@ export function SettingsChoice({
     return null;
   }
   return (
-    <Section title={hasFileSettings ? 'Settings in this file' : 'Not in the file: check this'}>
+    <Section title={hasFileSettings ? 'Settings in this file' : 'Not in this file'}>
       <ListCard>
         {hasFileSettings ? (
           <ListRow glyph={FileText} {...describeSettings('Starting balance', settings)} />

@@ -12,6 +12,7 @@ import { ModalScreen } from '../../ui/ModalScreen';
 import { Notice } from '../../ui/Notice';
 import { StatPair } from '../../ui/Stat';
 import { DayCounts } from './DayCounts';
+import { FailureStep } from './FailureStep';
 import { ConflictChoice, SettingsChoice } from './ImportChoices';
 import { IMPORT_TITLE, type FilePicker } from './PickStep';
 import { useImportPreview } from './useImportPreview';
@@ -53,6 +54,17 @@ export function PreviewStep({
   // Closing now would hide the outcome.
   usePreventRemove(isImporting, () => undefined);
 
+  if (failure !== null) {
+    return (
+      <FailureStep
+        fileName={fileName}
+        message={failure}
+        isRetrying={isImporting}
+        onRetry={confirmImport}
+      />
+    );
+  }
+
   const isUpToDate = !preview.hasChanges && !preview.isUndecided && !isImporting;
 
   function renderPrimaryButton() {
@@ -76,12 +88,7 @@ export function PreviewStep({
     <ModalScreen
       title={IMPORT_TITLE}
       subtitle={fileName}
-      primaryAction={
-        <>
-          {failure !== null && <Notice isError message={failure} />}
-          {renderPrimaryButton()}
-        </>
-      }
+      primaryAction={renderPrimaryButton()}
       secondaryAction={
         <Button
           label="Choose another file"

@@ -6,7 +6,7 @@ import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
 import { useScheme } from '../../ui/SchemeProvider';
-import { size, TEXT_PRESETS } from '../../ui/tokens';
+import { size, COMPACT_MAX_SCALE } from '../../ui/tokens';
 
 type PriceState = { status: 'loading' | 'unavailable' } | { status: 'loaded'; price: string };
 
@@ -36,7 +36,7 @@ export function Price() {
       {state.status === 'loaded' && <AppText preset="figure">{state.price}</AppText>}
       <AppText
         color="textSecondary"
-        maxFontSizeMultiplier={TEXT_PRESETS.figure.maxScale}
+        maxFontSizeMultiplier={COMPACT_MAX_SCALE}
         style={layout.shrink}
       >
         {CAPTIONS[state.status]}
