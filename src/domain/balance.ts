@@ -3,15 +3,20 @@ import { getDiffMin, getWorkedMin, type DayEntry, type EntryMap } from './entry'
 
 export const TREND_DAY_COUNT = 14;
 
-export function sumDiffMin(entries: readonly DayEntry[]): number {
+function sumDiffMin(entries: readonly DayEntry[]): number {
   return entries.reduce((totalMin, entry) => totalMin + getDiffMin(entry), 0);
 }
 
 export function getBalanceMin(startingBalanceMin: number, entries: EntryMap): number {
-  return startingBalanceMin + sumDiffMin(Object.values(entries));
+  let balanceMin = startingBalanceMin;
+  // for-in avoids the array of Object.values, which takes longer to build than the sum.
+  for (const date in entries) {
+    balanceMin += getDiffMin(entries[date] as DayEntry);
+  }
+  return balanceMin;
 }
 
-export function selectEntries(entries: EntryMap, dates: readonly DateKey[]): DayEntry[] {
+function selectEntries(entries: EntryMap, dates: readonly DateKey[]): DayEntry[] {
   return dates.flatMap(date => entries[date] ?? []);
 }
 

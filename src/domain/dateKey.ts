@@ -39,8 +39,8 @@ export function isDateKey(value: unknown): value is DateKey {
   if (typeof value !== 'string' || !DATE_KEY_PATTERN.test(value)) {
     return false;
   }
-  const day = getDayOfMonth(value);
-  return day <= 28 || day <= countDaysInMonth(value);
+  // Every month has 28 days, so most keys need no calendar lookup.
+  return value.slice(8) <= '28' || getDayOfMonth(value) <= countDaysInMonth(value);
 }
 
 export function addDays(date: DateKey, dayCount: number): DateKey {

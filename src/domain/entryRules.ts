@@ -31,7 +31,7 @@ export function validateHours({
     return { field: 'breakMin', message: 'Break must be a whole number of minutes' };
   }
   if (breakMin >= endMin - startMin) {
-    return { field: 'breakMin', message: 'Break must be shorter than the time from start to end' };
+    return { field: 'breakMin', message: 'Break must be shorter than the working day' };
   }
   return null;
 }
