@@ -1,4 +1,5 @@
 import reactNativeConfig from '@react-native/eslint-config/flat';
+import globals from 'globals';
 import typescriptEslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.*', 'test/**'];
@@ -37,7 +38,7 @@ export default [
       'react-native/no-color-literals': 'error',
       'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
       'react-native/no-unused-styles': 'error',
-      'react/jsx-no-leaked-render': 'off',
+
       // A falsy string or number left of && would render as text outside <Text>.
       '@typescript-eslint/strict-boolean-expressions': [
         'error',
@@ -75,5 +76,14 @@ export default [
       ],
     },
   },
-  { files: TEST_FILES, rules: { 'jest/expect-expect': 'error' } },
+  {
+    files: TEST_FILES,
+    languageOptions: { globals: globals.jest },
+    rules: { 'jest/expect-expect': 'error' },
+  },
+  {
+    // These run in Node and pass functions to the browser.
+    files: ['{e2e,bench,scripts}/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.browser } },
+  },
 ];
