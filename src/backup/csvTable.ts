@@ -6,8 +6,9 @@ import { assertDayCount, NOT_UTF8_MESSAGE, UNRELATED_FILE_MESSAGE } from './impo
 
 const DELIMITERS = [',', ';', '\t'];
 const REQUIRED_COLUMNS: readonly CsvColumn[] = ['date', 'start', 'end', 'breakMin'];
-/** The header must be within this many rows of the top. */
+/** The header must be within this many rows and characters of the top. */
 const HEADER_SEARCH_ROW_COUNT = 50;
+const HEADER_SEARCH_LENGTH = 65_536;
 /** Bounds the work for a file of empty rows. */
 const MAX_ROW_COUNT = 100_000;
 
@@ -61,7 +62,7 @@ function findHeader(text: string): Header | undefined {
 }
 
 function readHeader(text: string): Header {
-  const header = findHeader(text);
+  const header = findHeader(text.slice(0, HEADER_SEARCH_LENGTH));
   if (!header) {
     // UTF-16 without a byte-order mark, and many binary formats, decode as UTF-8 with NULs.
     throw new InvalidFileError(text.includes('\0') ? NOT_UTF8_MESSAGE : UNRELATED_FILE_MESSAGE);

@@ -70,6 +70,15 @@ describe('salvageEntries', () => {
     );
   });
 
+  test('a lost quotation mark does not swallow the entries up to a later brace', () => {
+    const braced = { ...last, note: '}' };
+    const damagedText = JSON.stringify(buildEntries('2025-03-03 off', ENTRY, braced)).replace(
+      '"id-2025-03-03"',
+      '"id-',
+    );
+    expect(salvageEntries(damagedText)).toEqual(buildEntries(ENTRY, braced));
+  });
+
   test('drops an entry that violates a rule', () => {
     expect(salvageEntries(text.replace('"endMin":600', '"endMin":1'))).toEqual(
       buildEntries(first, last),

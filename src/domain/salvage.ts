@@ -3,8 +3,8 @@ import type { DayEntry, EntryMap } from './entry';
 import { isDayEntry } from './entryRules';
 import { parseJson } from './json';
 
-/** An object without nested objects. Braces inside its strings are skipped. */
-const FLAT_OBJECT_PATTERN = /\{(?:[^{}"]|"(?:[^"\\]|\\.)*")*\}/g;
+/** An object of "key": value pairs with strings or literals as values. Damage ends a match early. */
+const FLAT_OBJECT_PATTERN = /\{\s*(?:"\w+":\s*(?:"(?:[^"\\]|\\.)*"|[\w.+-]+)[,\s]*)+\}/g;
 
 /** Extracts every valid entry from the text of a corrupt `entries` record. */
 export function salvageEntries(rawText: string): EntryMap {
