@@ -16,7 +16,7 @@ import {
 } from '../domain/entry';
 
 /** "09:00–17:00 · 30m break" */
-export function formatHours(
+export function formatWorkHours(
   { startMin, endMin, breakMin }: WorkHours,
   uses24HourClock: boolean,
 ): string {

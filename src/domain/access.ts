@@ -17,7 +17,7 @@ export interface AccessContext {
   entries: EntryMap;
 }
 
-export function getFreeWindowStart(today: DateKey): DateKey {
+function getFreeWindowStart(today: DateKey): DateKey {
   return addDays(today, 1 - FREE_WINDOW_DAY_COUNT);
 }
 

@@ -47,7 +47,7 @@ export function formatCompactDifference(diffMin: number): string {
 }
 
 export function formatBreak(breakMin: number): string {
-  return breakMin === 0 ? 'no break' : `${breakMin}m break`;
+  return breakMin === 0 ? 'no\u00A0break' : `${breakMin}m\u00A0break`;
 }
 
 /** For screen readers: "3 hours 25 minutes". */

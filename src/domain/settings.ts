@@ -20,7 +20,7 @@ export type Settings = SettingsValues & { createdAt: string };
 
 export type SettingsUpdate = (current: SettingsValues) => SettingsValues;
 
-export const MAX_STARTING_BALANCE_MIN = 9999 * MINUTES_PER_HOUR + 59;
+const MAX_STARTING_BALANCE_MIN = 9999 * MINUTES_PER_HOUR + 59;
 
 export const INITIAL_SETTINGS: SettingsValues = {
   defaultStart: '09:00',

@@ -33,7 +33,7 @@ async function pickDocument(): Promise<DocumentPickerResponse | null> {
   }
 }
 
-/** Resolves the path of the copy, which is alone in a new directory. */
+/** Resolves the path of the copy. */
 async function copyToCache(uri: string): Promise<string> {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'import' }],

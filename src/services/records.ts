@@ -16,7 +16,7 @@ export type RecordKey = keyof Records;
 export const RECORD_KEYS: readonly RecordKey[] = ['settings', 'entries', 'entitlement'];
 
 /** Android stores a value above about 2 MB but cannot read it back. */
-export const MAX_RECORD_BYTE_COUNT = 1_900_000;
+const MAX_RECORD_BYTE_COUNT = 1_900_000;
 
 /** `corrupt`: the text is not a valid record. `unreadable`: the read itself rejected. */
 export type RecordFault = { kind: 'corrupt'; rawText: string } | { kind: 'unreadable' };

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     minHeight: size.target,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     borderRadius: cornerRadius.chip,
   },
 });

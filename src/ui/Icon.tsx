@@ -5,14 +5,14 @@ import type { ColorName } from './tokens';
 
 export type Glyph = ComponentType<{ color?: string; size?: number; strokeWidth?: number }>;
 
-interface IconProps {
+interface GlyphViewProps {
   glyph: Glyph;
   color: ColorName;
   size?: number;
 }
 
 /** Decorative: the text beside it, or its control's label, carries the meaning. */
-export function Icon({ glyph: GlyphComponent, color, size = 20 }: IconProps) {
+export function Icon({ glyph: GlyphComponent, color, size = 20 }: GlyphViewProps) {
   const scheme = useScheme();
   return (
     <View aria-hidden>

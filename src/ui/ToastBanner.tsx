@@ -29,7 +29,7 @@ interface ToastBannerProps {
 }
 
 export function ToastBanner({ kind, message, action, onDismiss }: ToastBannerProps) {
-  const { shadow } = useScheme();
+  const { color, shadow } = useScheme();
   const cardStyle = useCardStyle();
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
   const paddingBottom = Math.max(useBottomInset(), keyboardHeight) + spacing.sm;
@@ -40,7 +40,12 @@ export function ToastBanner({ kind, message, action, onDismiss }: ToastBannerPro
       <SlideIn distance={spacing.lg} style={[layout.column, styles.slide]}>
         <View
           role="alert"
-          style={[cardStyle, layout.row, styles.banner, { boxShadow: shadow.floating }]}
+          style={[
+            cardStyle,
+            layout.row,
+            styles.banner,
+            { borderColor: color.toastBorder, boxShadow: shadow.floating },
+          ]}
         >
           <Pressable
             role="button"

@@ -19,6 +19,7 @@ const LIGHT_COLORS = {
   dangerFill: '#C62B38',
   dangerFillPressed: '#A5202C',
   onFill: '#FFFFFF',
+  toastBorder: '#DFE8EB',
   scrim: 'rgba(6, 20, 23, 0.5)',
   transparent: 'transparent',
 };
@@ -44,6 +45,7 @@ const DARK_COLORS: Record<ColorName, string> = {
   dangerFill: '#D13844',
   dangerFillPressed: '#B22A36',
   onFill: '#FFFFFF',
+  toastBorder: '#4A666D',
   scrim: 'rgba(0, 0, 0, 0.65)',
   transparent: 'transparent',
 };

@@ -55,7 +55,6 @@ export function HoursCard({ hours, errors, onChange }: HoursCardProps) {
             label={breakMin === 0 ? 'No break' : `${breakMin} minutes`}
             isChecked={parseDigits(hours.breakText) === breakMin}
             onPress={() => changeBreak(String(breakMin))}
-            style={styles.preset}
           />
         ))}
       </View>
@@ -64,6 +63,5 @@ export function HoursCard({ hours, errors, onChange }: HoursCardProps) {
 }
 
 const styles = StyleSheet.create({
-  presets: { gap: spacing.sm - spacing.xxs },
-  preset: { minWidth: '17%' },
+  presets: { gap: spacing.xs },
 });

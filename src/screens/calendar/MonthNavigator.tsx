@@ -14,7 +14,7 @@ import { layout } from '../../ui/layout';
 import { PressableScale } from '../../ui/PressableScale';
 import { RoundButton } from '../../ui/RoundButton';
 import { Sheet } from '../../ui/Sheet';
-import { size, spacing, COMPACT_MAX_SCALE } from '../../ui/tokens';
+import { size, spacing, TEXT_PRESETS } from '../../ui/tokens';
 
 interface StepperProps extends PropsWithChildren {
   unit: string;
@@ -124,7 +124,7 @@ export function MonthNavigator(props: MonthNavigatorProps) {
           <AppText
             preset="heading"
             isCentered
-            maxFontSizeMultiplier={COMPACT_MAX_SCALE}
+            maxFontSizeMultiplier={TEXT_PRESETS.gridNumber.maxScale}
             style={layout.shrink}
           >
             {formatMonth(monthStart)}

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DifferenceBadge } from '../../components/Difference';
-import { describeDay, formatEntrySummary, formatHours } from '../../components/entryText';
+import { describeDay, formatEntrySummary, formatWorkHours } from '../../components/entryText';
 import { abbreviateName, getWeekdayName } from '../../domain/dateFormat';
 import { getDayOfMonth } from '../../domain/dateKey';
 import { getDiffMin, getWorkHours, type DayEntry } from '../../domain/entry';
@@ -20,7 +20,7 @@ export const EntryRow = memo(({ entry }: { entry: DayEntry }) => {
   const noteLine = entry.note?.split('\n')[0];
   const label = [
     describeDay(entry.date, entry, today),
-    hours && formatHours(hours, uses24HourClock),
+    hours && formatWorkHours(hours, uses24HourClock),
     noteLine,
   ]
     .filter(Boolean)

@@ -1,6 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { formatHours } from '../../components/entryText';
+import { formatWorkHours } from '../../components/entryText';
 import { StartingBalanceRow } from '../../components/settings/StartingBalanceRow';
 import { FREE_WINDOW_DAY_COUNT } from '../../domain/access';
 import { formatCount } from '../../domain/countFormat';
@@ -25,7 +25,7 @@ function formatSchedule(settings: SettingsValues, uses24HourClock: boolean): str
     workdays.length > 0
       ? `${formatDuration(getFullDayMin(settings))} on ${workdays.join(', ')}`
       : 'No workdays';
-  return `${formatHours(getDefaultHours(settings), uses24HourClock)}\n${expectation}`;
+  return `${formatWorkHours(getDefaultHours(settings), uses24HourClock)}\n${expectation}`;
 }
 
 export function SettingsChoice({

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { formatHours } from '../../components/entryText';
+import { formatWorkHours } from '../../components/entryText';
 import { HoursCard } from '../../components/forms/HoursCard';
 import type { SaveSetting } from '../../components/settings/SettingSheet';
 import { StartingBalanceRow } from '../../components/settings/StartingBalanceRow';
@@ -95,7 +95,7 @@ export function StoredSettingsForm({ settings }: { settings: SettingsValues }) {
   const { isValid, cardProps } = useDefaultHoursForm(settings, async update =>
     setHasWriteFailed(!(await updateSettings(store, update))),
   );
-  const storedHours = formatHours(getDefaultHours(settings), uses24HourClock);
+  const storedHours = formatWorkHours(getDefaultHours(settings), uses24HourClock);
   return (
     <SettingsSections
       settings={settings}

@@ -5,7 +5,7 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { DifferenceBadge } from '../../components/Difference';
-import { formatEntrySummary, formatHours } from '../../components/entryText';
+import { formatEntrySummary, formatWorkHours } from '../../components/entryText';
 import { formatDuration } from '../../domain/duration';
 import { getDiffMin, getWorkedMin, getWorkHours, type DayEntry } from '../../domain/entry';
 import { getDefaultHours, isWorkday, type Settings } from '../../domain/settings';
@@ -68,7 +68,7 @@ function UnloggedStatus({ settings }: { settings: Settings }) {
   const today = useStoreState(state => state.today);
   const uses24HourClock = useStoreState(state => state.uses24HourClock);
   const detail = isWorkday(settings, today)
-    ? `Default day ${formatHours(getDefaultHours(settings), uses24HourClock)}`
+    ? `Default day ${formatWorkHours(getDefaultHours(settings), uses24HourClock)}`
     : 'Not a workday: all hours count as surplus';
   return (
     <Card>
