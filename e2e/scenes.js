@@ -45,12 +45,12 @@ const EXTREME = {
 };
 
 // A step is a function of the page. These factories keep the table below short.
-const press = name => page => pressButton(page, name);
-const choose = name => page => pressRadio(page, name);
-const goTo = name => page => openTab(page, name);
-const fill = (label, text) => page => fillField(page, label, text);
-const pick = (name, content) => page => chooseFile(page, name, content);
-const reveal = text => page =>
+const pressButtonStep = name => page => pressButton(page, name);
+const pressRadioStep = name => page => pressRadio(page, name);
+const openTabStep = name => page => openTab(page, name);
+const fillFieldStep = (label, text) => page => fillField(page, label, text);
+const chooseFileStep = (name, content) => page => chooseFile(page, name, content);
+const scrollToTextStep = text => page =>
   page
     .getByText(text)
     .filter({ visible: true })
@@ -89,12 +89,12 @@ const failRendering = page =>
     });
   });
 
-const EDIT_DAY = [goTo('History'), press(/^Wednesday 20 January/)];
-const UPGRADE = [goTo('Calendar'), press('Upgrade')];
-const EXPORT = [goTo('Settings'), press(/^Export data/)];
-const IMPORT = [goTo('Settings'), press(/^Import backup/)];
-const PICK_BACKUP = pick('plusminute-2027-01-21.json', SAMPLE_BACKUP);
-const PICK_CSV = pick(
+const EDIT_DAY = [openTabStep('History'), pressButtonStep(/^Wednesday 20 January/)];
+const UPGRADE = [openTabStep('Calendar'), pressButtonStep('Upgrade')];
+const EXPORT = [openTabStep('Settings'), pressButtonStep(/^Export data/)];
+const IMPORT = [openTabStep('Settings'), pressButtonStep(/^Import backup/)];
+const PICK_BACKUP = chooseFileStep('plusminute-2027-01-21.json', SAMPLE_BACKUP);
+const PICK_CSV = chooseFileStep(
   'hours.csv',
   `${CSV_HEADER}2027-01-18,8:00,18:00,30\n2026-11-03,7:00,18:00,30\n2026-12-13,9:00,12:00,0\n2026-12-12`,
 );
@@ -103,96 +103,133 @@ const PICK_CSV = pick(
 export const SCENES = {
   'today-first-run': [{}],
   'today-unlogged': [FREE],
-  'today-logged': [FREE, press('Log default day')],
+  'today-logged': [FREE, pressButtonStep('Log default day')],
   'today-non-workday': [{ ...FREE, today: '2027-01-23' }],
-  'today-day-off': [FREE, press('Log custom'), choose('Flex day off'), press('Save')],
+  'today-day-off': [
+    FREE,
+    pressButtonStep('Log custom'),
+    pressRadioStep('Flex day off'),
+    pressButtonStep('Save'),
+  ],
   'today-extreme': [EXTREME],
   'today-corrupt': [CORRUPT],
-  'today-recover-dialog': [CORRUPT, press(/could not be read/), press('Recover')],
-  'today-unreadable': [FREE, failEntriesRead, press(/could not be read/)],
+  'today-recover-dialog': [
+    CORRUPT,
+    pressButtonStep(/could not be read/),
+    pressButtonStep('Recover'),
+  ],
+  'today-unreadable': [FREE, failEntriesRead, pressButtonStep(/could not be read/)],
   'today-erase-dialog': [
     FREE,
     failEntriesRead,
-    press(/could not be read/),
-    press('Erase unreadable data'),
+    pressButtonStep(/could not be read/),
+    pressButtonStep('Erase unreadable data'),
   ],
-  'error-boundary': [FREE, failRendering, goTo('History')],
-  'editor-new': [FREE, press('Log custom'), fill('End', '18:15')],
+  'error-boundary': [FREE, failRendering, openTabStep('History')],
+  'editor-new': [FREE, pressButtonStep('Log custom'), fillFieldStep('End', '18:15')],
   'editor-existing': [FREE, ...EDIT_DAY],
-  'editor-already-logged': [FREE, press('Log custom'), fill('Date', '2027-01-20')],
-  'editor-invalid-end': [FREE, ...EDIT_DAY, fill('End', '08:00')],
-  'editor-invalid-break': [FREE, ...EDIT_DAY, fill('Break in minutes', '900')],
+  'editor-already-logged': [
+    FREE,
+    pressButtonStep('Log custom'),
+    fillFieldStep('Date', '2027-01-20'),
+  ],
+  'editor-invalid-end': [FREE, ...EDIT_DAY, fillFieldStep('End', '08:00')],
+  'editor-invalid-break': [FREE, ...EDIT_DAY, fillFieldStep('Break in minutes', '900')],
   'editor-day-off': [
     FREE,
-    press('Log custom'),
-    choose('Flex day off'),
-    press(/^Expected this day/),
-    choose('Half day'),
+    pressButtonStep('Log custom'),
+    pressRadioStep('Flex day off'),
+    pressButtonStep(/^Expected this day/),
+    pressRadioStep('Half day'),
   ],
-  'editor-extreme': [EXTREME, press('Edit today')],
+  'editor-extreme': [EXTREME, pressButtonStep('Edit today')],
   'editor-long-note': [
     EXTREME,
-    press('Edit today'),
-    fill('Note', `${LONG_NOTE}.`),
-    reveal(/^Note must/),
+    pressButtonStep('Edit today'),
+    fillFieldStep('Note', `${LONG_NOTE}.`),
+    scrollToTextStep(/^Note must/),
   ],
-  'editor-delete-dialog': [FREE, ...EDIT_DAY, press('Delete')],
-  'editor-discard-dialog': [FREE, ...EDIT_DAY, choose('No break'), press('Close')],
-  'editor-write-failed': [FREE, ...EDIT_DAY, failWrites, press('Save')],
-  'history-empty': [NO_ENTRIES, goTo('History')],
-  'history-free': [FREE, goTo('History')],
-  'history-locked-row': [FREE, goTo('History'), reveal('Older entries with Pro')],
+  'editor-delete-dialog': [FREE, ...EDIT_DAY, pressButtonStep('Delete')],
+  'editor-discard-dialog': [
+    FREE,
+    ...EDIT_DAY,
+    pressRadioStep('No break'),
+    pressButtonStep('Close'),
+  ],
+  'editor-write-failed': [FREE, ...EDIT_DAY, failWrites, pressButtonStep('Save')],
+  'history-empty': [NO_ENTRIES, openTabStep('History')],
+  'history-free': [FREE, openTabStep('History')],
+  'history-locked-row': [FREE, openTabStep('History'), scrollToTextStep('Older entries with Pro')],
   'history-only-older': [
     { records: { settings: SAMPLE_SETTINGS, entries: createSampleEntries(9, '2026-12-18') } },
-    goTo('History'),
+    openTabStep('History'),
   ],
-  'history-deleted': [PRO, ...EDIT_DAY, press('Delete'), press('Delete')],
-  'history-extreme': [EXTREME, goTo('History')],
-  'history-corrupt': [CORRUPT, goTo('History')],
-  'calendar-locked': [FREE, goTo('Calendar')],
-  'calendar-month': [PRO, goTo('Calendar')],
-  'calendar-six-weeks': [PRO, goTo('Calendar'), press('Previous month'), press('Previous month')],
-  'calendar-empty-month': [{ ...NO_ENTRIES, query: 'billing=owned' }, goTo('Calendar')],
-  'calendar-month-sheet': [PRO, goTo('Calendar'), press(/jump to a month/)],
-  'settings-first-run': [{}, press('Set default hours')],
-  'settings-stored': [FREE, goTo('Settings')],
-  'settings-data': [FREE, goTo('Settings'), reveal('Your data stays on this device')],
-  'settings-invalid': [FREE, goTo('Settings'), fill('End', '08:00')],
-  'settings-extreme': [EXTREME, goTo('Settings'), reveal('Starting balance')],
+  'history-deleted': [PRO, ...EDIT_DAY, pressButtonStep('Delete'), pressButtonStep('Delete')],
+  'history-extreme': [EXTREME, openTabStep('History')],
+  'history-corrupt': [CORRUPT, openTabStep('History')],
+  'calendar-locked': [FREE, openTabStep('Calendar')],
+  'calendar-month': [PRO, openTabStep('Calendar')],
+  'calendar-six-weeks': [
+    PRO,
+    openTabStep('Calendar'),
+    pressButtonStep('Previous month'),
+    pressButtonStep('Previous month'),
+  ],
+  'calendar-empty-month': [{ ...NO_ENTRIES, query: 'billing=owned' }, openTabStep('Calendar')],
+  'calendar-month-sheet': [PRO, openTabStep('Calendar'), pressButtonStep(/jump to a month/)],
+  'settings-first-run': [{}, pressButtonStep('Set default hours')],
+  'settings-stored': [FREE, openTabStep('Settings')],
+  'settings-data': [
+    FREE,
+    openTabStep('Settings'),
+    scrollToTextStep('Your data stays on this device'),
+  ],
+  'settings-invalid': [FREE, openTabStep('Settings'), fillFieldStep('End', '08:00')],
+  'settings-extreme': [EXTREME, openTabStep('Settings'), scrollToTextStep('Starting balance')],
   'settings-expected-sheet': [
     { records: { settings: { ...SAMPLE_SETTINGS, expectedMinOverride: 480 } } },
-    goTo('Settings'),
-    press(/^Expected per day/),
+    openTabStep('Settings'),
+    pressButtonStep(/^Expected per day/),
   ],
   'settings-balance-sheet': [
     FREE,
-    goTo('Settings'),
-    press(/^Starting balance/),
-    fill('Starting balance, hours', '10000'),
+    openTabStep('Settings'),
+    pressButtonStep(/^Starting balance/),
+    fillFieldStep('Starting balance, hours', '10000'),
   ],
   'upgrade-offer': [FREE, ...UPGRADE],
-  'upgrade-loading': [{ ...FREE, query: 'billing=slow' }, ...UPGRADE, press('Buy')],
-  'upgrade-offline': [{ ...FREE, query: 'billing=offline' }, ...UPGRADE, press('Buy')],
-  'upgrade-pending': [{ ...FREE, query: 'billing=pending' }, ...UPGRADE, press('Buy')],
-  'upgrade-nothing-to-restore': [FREE, ...UPGRADE, press('Restore')],
-  'upgrade-already-pro': [PRO, goTo('Settings'), press(/^Upgrade/)],
+  'upgrade-loading': [{ ...FREE, query: 'billing=slow' }, ...UPGRADE, pressButtonStep('Buy')],
+  'upgrade-offline': [{ ...FREE, query: 'billing=offline' }, ...UPGRADE, pressButtonStep('Buy')],
+  'upgrade-pending': [{ ...FREE, query: 'billing=pending' }, ...UPGRADE, pressButtonStep('Buy')],
+  'upgrade-nothing-to-restore': [FREE, ...UPGRADE, pressButtonStep('Restore')],
+  'upgrade-already-pro': [PRO, openTabStep('Settings'), pressButtonStep(/^Upgrade/)],
   'export-form': [PRO, ...EXPORT],
   'export-empty': [{ ...NO_ENTRIES, query: 'billing=owned' }, ...EXPORT],
-  'export-corrupt': [CORRUPT, press(/could not be read/), ...EXPORT],
+  'export-corrupt': [CORRUPT, pressButtonStep(/could not be read/), ...EXPORT],
   'import-start': [{}, ...IMPORT],
-  'import-refused': [FREE, ...IMPORT, pick('hours.csv', `${CSV_HEADER}2027-01-18,9:00,8:00,30`)],
+  'import-refused': [
+    FREE,
+    ...IMPORT,
+    chooseFileStep('hours.csv', `${CSV_HEADER}2027-01-18,9:00,8:00,30`),
+  ],
   'import-date-order': [
     FREE,
     ...IMPORT,
-    pick('hours.csv', `${CSV_HEADER}3/4/2025,9:00,17:00,30`),
-    choose(/Day first/),
+    chooseFileStep('hours.csv', `${CSV_HEADER}3/4/2025,9:00,17:00,30`),
+    pressRadioStep(/Day first/),
   ],
   'import-default-hours': [{}, ...IMPORT, PICK_CSV],
   'import-preview-json': [{}, ...IMPORT, PICK_BACKUP],
   'import-preview-csv': [FREE, ...IMPORT, PICK_CSV],
   'import-settings-choice': [EXTREME, ...IMPORT, PICK_BACKUP],
-  'import-needs-pro': [FREE, ...IMPORT, PICK_CSV, choose(/^Take the file/), reveal(/needs Pro/)],
+  'import-needs-pro': [
+    FREE,
+    ...IMPORT,
+    PICK_CSV,
+    pressRadioStep(/^Take the file/),
+    scrollToTextStep(/needs Pro/),
+  ],
   'import-up-to-date': [FREE, ...IMPORT, PICK_BACKUP],
-  'import-failed': [{}, ...IMPORT, PICK_BACKUP, failWrites, press('Import')],
-  'import-result': [{}, ...IMPORT, PICK_BACKUP, press('Import')],
+  'import-failed': [{}, ...IMPORT, PICK_BACKUP, failWrites, pressButtonStep('Import')],
+  'import-result': [{}, ...IMPORT, PICK_BACKUP, pressButtonStep('Import')],
 };

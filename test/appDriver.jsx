@@ -52,6 +52,13 @@ export function openTab(name) {
   return pressControl(name, Platform.OS === 'ios' ? 'button' : 'tab');
 }
 
+/** Like renderApp, then opens the tab `name`. */
+export async function renderTab(name, deviceOptions) {
+  const device = await renderApp(deviceOptions);
+  await openTab(name);
+  return device;
+}
+
 export async function fillField(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();

@@ -45,9 +45,13 @@ function parseMonth(text: string): number {
     : MONTH_NAMES.findIndex(name => name.toLowerCase().startsWith(text.toLowerCase())) + 1;
 }
 
+function stripWeekdayAndTime(cellText: string): string {
+  return cellText.replace(WEEKDAY_PREFIX, '').replace(MIDNIGHT_SUFFIX, '');
+}
+
 /** `order` applies only to forms such as 3/4/2025. Returns null if the cell is no real date. */
 export function parseDateCell(cellText: string, order: DateOrder): DateKey | null {
-  const text = cellText.replace(WEEKDAY_PREFIX, '').replace(MIDNIGHT_SUFFIX, '');
+  const text = stripWeekdayAndTime(cellText);
   for (const [pattern, parts] of LAYOUTS_BY_ORDER[order]) {
     const match = pattern.exec(text);
     if (match) {
@@ -72,7 +76,9 @@ export function isDateInAnyOrder(cellText: string): boolean {
  * real date. A cell that would eliminate all is skipped here and reported with its row later.
  */
 export function detectDateOrder(cellTexts: readonly string[]): DateOrder | DateAmbiguity {
-  const undecidedCells = cellTexts.filter(cellText => !FULL_YEAR_FIRST.test(cellText));
+  const undecidedCells = cellTexts.filter(cellText =>
+    ORDER_DEPENDENT.test(stripWeekdayAndTime(cellText)),
+  );
   let orders = DATE_ORDERS;
   for (const cellText of undecidedCells) {
     const validOrders = orders.filter(order => parseDateCell(cellText, order) !== null);

@@ -1,5 +1,6 @@
 import { getFirstAccessibleDate, type AccessContext } from '../domain/access';
 import { getDiffMin, hasEqualValues, type EntryMap } from '../domain/entry';
+import { hasEqualSettings, type SettingsValues } from '../domain/settings';
 import type { Backup, ImportedDay } from './backup';
 
 export type ImportSource = 'phone' | 'file';
@@ -36,6 +37,14 @@ export function planImport(
     }
   }
   return plan;
+}
+
+export function isProRequired(plan: ImportPlan, conflictSource: ImportSource): boolean {
+  return conflictSource === 'file' && plan.lockedCount > 0;
+}
+
+export function isSettingsChange(imported: SettingsValues, stored: SettingsValues | null): boolean {
+  return stored === null || !hasEqualSettings(stored, imported);
 }
 
 export function selectDaysToWrite(plan: ImportPlan, conflictSource: ImportSource): ImportedDay[] {

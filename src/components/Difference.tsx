@@ -1,4 +1,10 @@
-import { describeDifference, formatBalance, formatDifference } from '../domain/duration';
+import {
+  describeDifference,
+  describeDuration,
+  formatDuration,
+  formatBalance,
+  formatDifference,
+} from '../domain/duration';
 import { Badge } from '../ui/Badge';
 import type { StatProps } from '../ui/Stat';
 import type { ColorName } from '../ui/tokens';
@@ -19,6 +25,14 @@ export function createBalanceStat(label: string, balanceMin: number): StatProps 
     value: formatBalance(balanceMin),
     valueText: describeDifference(balanceMin),
     color: getBalanceColor(balanceMin),
+  };
+}
+
+export function createWorkedStat(workedMin: number): StatProps {
+  return {
+    label: 'Worked',
+    value: formatDuration(workedMin),
+    valueText: describeDuration(workedMin),
   };
 }
 

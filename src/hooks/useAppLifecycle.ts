@@ -26,12 +26,14 @@ export function useAppLifecycle(store: AppStore): void {
   // Checking on each full minute finds midnight in any zone, also on a daylight-saving day.
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
-    function refreshAndReschedule() {
-      refreshDeviceState(store);
+    function scheduleRefresh() {
       const elapsedMs = store.services.clock.getNow().getTime() % MS_PER_MINUTE;
-      timer = setTimeout(refreshAndReschedule, MS_PER_MINUTE - elapsedMs);
+      timer = setTimeout(() => {
+        refreshDeviceState(store);
+        scheduleRefresh();
+      }, MS_PER_MINUTE - elapsedMs);
     }
-    refreshAndReschedule();
+    scheduleRefresh();
     return () => clearTimeout(timer);
   }, [store]);
 }

@@ -1,5 +1,7 @@
 import type { ImportedDay } from '../backup/backup';
 import {
+  isProRequired,
+  isSettingsChange,
   planImport,
   selectDaysToWrite,
   type ImportSource,
@@ -7,7 +9,7 @@ import {
 } from '../backup/importPlan';
 import { formatCount } from '../domain/countFormat';
 import { createEntry, type EntryMap } from '../domain/entry';
-import { createSettings, hasEqualSettings, type SettingsValues } from '../domain/settings';
+import { createSettings, type SettingsValues } from '../domain/settings';
 import { ActionError, describeWriteError } from './actionError';
 import type { AppStore } from './appStore';
 import { getTimestamp, refreshDeviceState } from './deviceActions';
@@ -50,7 +52,7 @@ async function importDays(store: AppStore, { backup, conflictSource }: ImportReq
     throw new ActionError('write-protected', 'import with a faulty record');
   }
   const plan = planImport(backup, selectAccessContext(state));
-  if (conflictSource === 'file' && plan.lockedCount > 0) {
+  if (isProRequired(plan, conflictSource)) {
     throw new ActionError('pro-required', `lockedCount=${plan.lockedCount}`);
   }
   const days = selectDaysToWrite(plan, conflictSource);
@@ -62,8 +64,7 @@ async function importDays(store: AppStore, { backup, conflictSource }: ImportReq
 
 /** Resolves whether the stored settings changed. */
 async function importSettings(store: AppStore, { settings }: ImportRequest): Promise<boolean> {
-  const stored = store.getState().settings;
-  if (!settings || (stored && hasEqualSettings(stored, settings))) {
+  if (!settings || !isSettingsChange(settings, store.getState().settings)) {
     return false;
   }
   await writeSettings(store, createSettings(settings, settings.createdAt ?? getTimestamp(store)));

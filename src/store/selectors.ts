@@ -14,6 +14,10 @@ export function selectUnreadableKeys(state: StoreState): RecordKey[] {
   return RECORD_KEYS.filter(key => state.faults[key]?.kind === 'unreadable');
 }
 
+export function selectHasEntriesFault(state: StoreState): boolean {
+  return state.faults.entries !== undefined;
+}
+
 /** False if the settings or entries in memory are defaults that replace a faulty record. */
 export function selectIsDataComplete({ faults }: StoreState): boolean {
   return !faults.settings && !faults.entries;

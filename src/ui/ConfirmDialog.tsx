@@ -14,20 +14,27 @@ interface ConfirmDialogProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   onConfirm: () => void;
-  onCancel: () => void;
+  /** Called after either button, and before `onConfirm`. */
+  onClose: () => void;
 }
 
 export function ConfirmDialog({
   title,
   message,
   onConfirm,
-  onCancel,
+  onClose,
   ...buttonProps
 }: ConfirmDialogProps) {
   const cardStyle = useCardStyle();
   const insets = useSafeAreaInsets();
+
+  function closeAndConfirm() {
+    onClose();
+    onConfirm();
+  }
+
   return (
-    <Overlay label={title} onCancel={onCancel}>
+    <Overlay label={title} onCancel={onClose}>
       {dismiss => (
         <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <View style={[cardStyle, styles.dialog]}>
@@ -39,8 +46,8 @@ export function ConfirmDialog({
             </ScrollView>
             <ButtonPair
               {...buttonProps}
-              onCancel={() => dismiss(onCancel)}
-              onConfirm={() => dismiss(onConfirm)}
+              onCancel={() => dismiss(onClose)}
+              onConfirm={() => dismiss(closeAndConfirm)}
             />
           </View>
         </View>

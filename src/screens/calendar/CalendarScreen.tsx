@@ -1,13 +1,13 @@
 import { RecoveryNotice } from '../../components/RecoveryNotice';
 import { useStoreState } from '../../hooks/useAppStore';
-import { selectIsPro } from '../../store/selectors';
+import { selectHasEntriesFault, selectIsPro } from '../../store/selectors';
 import { TabScreen } from '../../ui/TabScreen';
 import { LockedCalendar } from './LockedCalendar';
 import { MonthView } from './MonthView';
 
 export function CalendarScreen() {
   const isPro = useStoreState(selectIsPro);
-  const hasFault = useStoreState(state => state.faults.entries !== undefined);
+  const hasFault = useStoreState(selectHasEntriesFault);
   if (isPro && !hasFault) {
     return <MonthView />;
   }

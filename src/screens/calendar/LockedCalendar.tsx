@@ -11,27 +11,27 @@ import { CalendarGrid } from './CalendarGrid';
 import { gridStyles } from './gridStyles';
 import { Triangle } from './Legend';
 
-type SampleCell = 'up' | 'down' | 'open' | 'free';
+type SampleCell = 'surplus' | 'deficit' | 'unlogged' | 'weekend';
 
 /** Decoration, not the user's data. */
 const SAMPLE_ROWS: (SampleCell | null)[][] = [
-  [null, null, 'up', 'up', 'down', 'free', 'free'],
-  ['up', 'up', 'down', 'up', 'open', 'free', 'free'],
-  ['up', 'open', 'up', 'up', 'down', 'up', 'free'],
-  ['down', 'up', 'up', 'up', 'up', 'free', 'free'],
+  [null, null, 'surplus', 'surplus', 'deficit', 'weekend', 'weekend'],
+  ['surplus', 'surplus', 'deficit', 'surplus', 'unlogged', 'weekend', 'weekend'],
+  ['surplus', 'unlogged', 'surplus', 'surplus', 'deficit', 'surplus', 'weekend'],
+  ['deficit', 'surplus', 'surplus', 'surplus', 'surplus', 'weekend', 'weekend'],
 ];
 
 function SampleDay({ cell }: { cell: SampleCell }) {
   const { color } = useScheme();
   const cellStyles = {
-    up: { backgroundColor: color.surplusTint },
-    down: { backgroundColor: color.deficitTint },
-    open: [gridStyles.outlinedCell, { borderColor: color.outline }],
-    free: { backgroundColor: color.fieldBackground },
+    surplus: { backgroundColor: color.surplusTint },
+    deficit: { backgroundColor: color.deficitTint },
+    unlogged: [gridStyles.outlinedCell, { borderColor: color.outline }],
+    weekend: { backgroundColor: color.fieldBackground },
   };
   return (
     <View style={[gridStyles.cell, cellStyles[cell], styles.sampleDay]}>
-      {(cell === 'up' || cell === 'down') && <Triangle isSurplus={cell === 'up'} />}
+      {(cell === 'surplus' || cell === 'deficit') && <Triangle isSurplus={cell === 'surplus'} />}
     </View>
   );
 }

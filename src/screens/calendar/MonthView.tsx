@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createDifferenceStat } from '../../components/Difference';
+import { createDifferenceStat, createWorkedStat } from '../../components/Difference';
 import { summarizeDates, type PeriodSummary } from '../../domain/balance';
 import { formatCount } from '../../domain/countFormat';
 import { getMonthName } from '../../domain/dateFormat';
 import type { DateKey } from '../../domain/dateKey';
-import { describeDuration, formatDuration } from '../../domain/duration';
+import { formatDuration } from '../../domain/duration';
 import { buildMonthGrid, getMonthStart, listMonthDates } from '../../domain/month';
 import { isWorkday } from '../../domain/settings';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -33,9 +33,7 @@ function MonthSummary({ summary, monthStart }: { summary: PeriodSummary; monthSt
     <View style={[layout.wrapRow, styles.summary]}>
       <Card style={styles.statCard}>
         <Stat
-          label="Worked"
-          value={formatDuration(summary.workedMin)}
-          valueText={describeDuration(summary.workedMin)}
+          {...createWorkedStat(summary.workedMin)}
           detail={`of ${formatDuration(summary.expectedMin)} expected`}
         />
       </Card>

@@ -2,11 +2,10 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useState } from 'react';
-import { createDifferenceStat } from '../../components/Difference';
+import { createDifferenceStat, createWorkedStat } from '../../components/Difference';
 import { HoursCard } from '../../components/forms/HoursCard';
 import { formatLongDate } from '../../domain/dateFormat';
 import type { DateKey } from '../../domain/dateKey';
-import { describeDuration, formatDuration } from '../../domain/duration';
 import { getDiffMin, getWorkedMin, type EntryValues } from '../../domain/entry';
 import { useStoreState } from '../../hooks/useAppStore';
 import { Button } from '../../ui/Button';
@@ -43,14 +42,9 @@ function EntryPreview({ values }: { values: EntryValues | null }) {
       />
     );
   }
-  const workedMin = getWorkedMin(values);
   return (
     <StatPair
-      first={{
-        label: 'Worked',
-        value: formatDuration(workedMin),
-        valueText: describeDuration(workedMin),
-      }}
+      first={createWorkedStat(getWorkedMin(values))}
       second={createDifferenceStat(getDiffMin(values))}
     />
   );
@@ -71,7 +65,7 @@ export function EntryEditorScreen({ route }: StaticScreenProps<EntryEditorParams
           label="Save"
           isDisabled={!editor.values}
           isBusy={editor.isWriting}
-          onPress={editor.save}
+          onPress={editor.saveAndClose}
         />
       }
       secondaryAction={
@@ -133,11 +127,8 @@ export function EntryEditorScreen({ route }: StaticScreenProps<EntryEditorParams
           message={`${dateText} will no longer count in your balance.`}
           confirmLabel="Delete"
           isDestructive
-          onCancel={() => setIsConfirmingDelete(false)}
-          onConfirm={() => {
-            setIsConfirmingDelete(false);
-            void editor.remove();
-          }}
+          onClose={() => setIsConfirmingDelete(false)}
+          onConfirm={editor.deleteAndClose}
         />
       )}
       {discardRequest && (
@@ -147,11 +138,8 @@ export function EntryEditorScreen({ route }: StaticScreenProps<EntryEditorParams
           confirmLabel="Discard"
           cancelLabel="Keep editing"
           isDestructive
-          onCancel={editor.clearDiscardRequest}
-          onConfirm={() => {
-            editor.clearDiscardRequest();
-            discardRequest.onDiscard();
-          }}
+          onClose={editor.clearDiscardRequest}
+          onConfirm={discardRequest.onDiscard}
         />
       )}
     </ModalScreen>

@@ -46,14 +46,14 @@ export function useEntryEditor(initialDate: DateKey) {
     }
   }, [isFinished, navigation]);
 
-  const [save, isSaving] = useExclusiveAction(async () => {
+  const [saveAndClose, isSaving] = useExclusiveAction(async () => {
     Keyboard.dismiss();
     if (values && (await saveEntry(store, values, openedOn))) {
       setIsFinished(true);
     }
   });
 
-  const [remove, isDeleting] = useExclusiveAction(async () => {
+  const [deleteAndClose, isDeleting] = useExclusiveAction(async () => {
     if (await deleteEntry(store, date, openedOn)) {
       setIsFinished(true);
     }
@@ -89,8 +89,8 @@ export function useEntryEditor(initialDate: DateKey) {
     form,
     /** Null while the entry cannot be saved. */
     values,
-    save,
-    remove,
+    saveAndClose,
+    deleteAndClose,
     isWriting: isSaving || isDeleting || isFinished,
     discardRequest,
     clearDiscardRequest: () => setDiscardRequest(null),

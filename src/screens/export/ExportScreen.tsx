@@ -5,14 +5,12 @@ import Table from 'lucide-react-native/icons/table-2';
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { getExportFileName, type BackupFormat } from '../../backup/exportFile';
-import { createBalanceStat } from '../../components/Difference';
+import { TotalsCard } from '../../components/TotalsCard';
 import { NoEntriesCard } from '../../components/NoEntriesCard';
 import { RecoveryNotice } from '../../components/RecoveryNotice';
-import { formatInteger } from '../../domain/countFormat';
 import { formatDateRange } from '../../domain/dateFormat';
 import type { DateRange } from '../../domain/dateKey';
 import { useAppStore, useStoreState } from '../../hooks/useAppStore';
-import { useBalanceMin } from '../../hooks/useBalanceMin';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useLoggedRange } from '../../hooks/useLoggedRange';
 import { exportData } from '../../store/fileActions';
@@ -23,7 +21,6 @@ import { ListRow } from '../../ui/ListRow';
 import { ModalScreen } from '../../ui/ModalScreen';
 import { RadioCards, type RadioOption } from '../../ui/RadioCards';
 import { Section } from '../../ui/Section';
-import { StatPair } from '../../ui/Stat';
 
 const HEADER = { title: 'Export data', subtitle: 'Everything you have logged, in one file' };
 
@@ -34,9 +31,7 @@ const FORMATS: RadioOption<BackupFormat>[] = [
 
 function ExportForm({ range }: { range: DateRange }) {
   const store = useAppStore();
-  const entries = useStoreState(state => state.entries);
   const today = useStoreState(state => state.today);
-  const balanceMin = useBalanceMin();
   const [format, setFormat] = useState<BackupFormat>('json');
   const [exportFile, isExporting] = useExclusiveAction(() => exportData(store, format));
 
@@ -55,10 +50,7 @@ function ExportForm({ range }: { range: DateRange }) {
         />
       }
     >
-      <StatPair
-        first={{ label: 'Days', value: formatInteger(Object.keys(entries).length) }}
-        second={createBalanceStat('Balance', balanceMin)}
-      />
+      <TotalsCard />
       <RadioCards title="Format" options={FORMATS} value={format} onChange={setFormat} />
       <Section title="File">
         <ListCard>

@@ -4,9 +4,8 @@ import {
   fillField,
   getBalance,
   getControl,
-  openTab,
   pressControl,
-  renderApp,
+  renderTab,
   resumeApp,
 } from '../../../test/appDriver';
 import { buildEntries, buildEntry, buildSettings } from '../../../test/builders';
@@ -19,11 +18,7 @@ function logDefaultDays(firstDate, dayCount) {
   return listDates(firstDate, dayCount).map(date => `${date} 09:00-17:00/30`);
 }
 
-async function openHistory(options) {
-  const device = await renderApp(options);
-  await openTab('History');
-  return device;
-}
+const openHistory = options => renderTab('History', options);
 
 test('the empty state leads to Today', async () => {
   await openHistory();

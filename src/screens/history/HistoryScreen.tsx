@@ -11,6 +11,7 @@ import { buildHistory, type HistoryWeek } from '../../domain/history';
 import { useAccessContext } from '../../hooks/useAccessContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStoreState } from '../../hooks/useAppStore';
+import { selectHasEntriesFault } from '../../store/selectors';
 import { ListCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { RoundButton } from '../../ui/RoundButton';
@@ -28,7 +29,7 @@ function getWeekKey(week: HistoryWeek) {
 }
 
 function EmptyHistory({ hiddenCount }: { hiddenCount: number }) {
-  const hasFault = useStoreState(state => state.faults.entries !== undefined);
+  const hasFault = useStoreState(selectHasEntriesFault);
   if (hasFault) {
     return <RecoveryNotice consequence="Your history cannot be shown." />;
   }

@@ -1,15 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { createBalanceStat } from '../../components/Difference';
-import { formatCount, formatInteger } from '../../domain/countFormat';
+import { TotalsCard } from '../../components/TotalsCard';
+import { formatCount } from '../../domain/countFormat';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useStoreState } from '../../hooks/useAppStore';
-import { useBalanceMin } from '../../hooks/useBalanceMin';
 import type { ImportSummary } from '../../store/importActions';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ModalScreen } from '../../ui/ModalScreen';
-import { StatPair } from '../../ui/Stat';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { IMPORT_TITLE } from './PickStep';
 
@@ -25,8 +22,6 @@ function describeSummary({ addedCount, replacedCount, hasChangedSettings }: Impo
 
 export function ResultStep({ summary }: { summary: ImportSummary }) {
   const { openTab } = useAppNavigation();
-  const entries = useStoreState(state => state.entries);
-  const balanceMin = useBalanceMin();
   const message = describeSummary(summary);
   useAnnouncement(`Import complete. ${message}`);
   return (
@@ -37,10 +32,7 @@ export function ResultStep({ summary }: { summary: ImportSummary }) {
       <Card>
         <EmptyState glyph={CircleCheck} tone="positive" title="Import complete" message={message} />
       </Card>
-      <StatPair
-        first={{ label: 'Days', value: formatInteger(Object.keys(entries).length) }}
-        second={createBalanceStat('Balance', balanceMin)}
-      />
+      <TotalsCard />
     </ModalScreen>
   );
 }

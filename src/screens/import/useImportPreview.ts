@@ -2,6 +2,8 @@ import { useMemo, useState } from 'react';
 import type { Backup } from '../../backup/backup';
 import {
   getBalanceChangeMin,
+  isProRequired,
+  isSettingsChange,
   planImport,
   selectDaysToWrite,
   type ImportSource,
@@ -34,8 +36,7 @@ export function useImportPreview(backup: Backup, phoneSettings: SettingsValues |
     ? settingsConflict[settingsSource ?? 'phone']
     : (fileSettings ?? editedSettings);
 
-  const changesSettings =
-    settings !== null && !(storedSettings && hasEqualSettings(storedSettings, settings));
+  const changesSettings = settings !== null && isSettingsChange(settings, storedSettings);
   const startingChangeMin =
     (settings?.startingBalanceMin ?? 0) - (storedSettings?.startingBalanceMin ?? 0);
 
@@ -50,7 +51,7 @@ export function useImportPreview(backup: Backup, phoneSettings: SettingsValues |
     setStartingBalanceMin: (startingBalanceMin: number) =>
       setEditedSettings(current => current && { ...current, startingBalanceMin }),
     isUndecided,
-    needsPro: conflictSource === 'file' && plan.lockedCount > 0,
+    needsPro: isProRequired(plan, conflictSource),
     hasChanges: days.length > 0 || changesSettings,
     balanceBeforeMin,
     balanceAfterMin:

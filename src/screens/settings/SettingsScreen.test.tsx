@@ -6,14 +6,11 @@ import {
   openTab,
   pressControl,
   renderApp,
+  renderTab,
 } from '../../../test/appDriver';
 import { buildSettings } from '../../../test/builders';
 
-async function openSettings(options) {
-  const device = await renderApp(options);
-  await openTab('Settings');
-  return device;
-}
+const openSettings = options => renderTab('Settings', options);
 
 describe('first run', () => {
   test('nothing is stored before Save default hours', async () => {

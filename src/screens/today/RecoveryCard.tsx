@@ -49,11 +49,8 @@ function UnreadableRecordsCard({ recordKeys }: { recordKeys: RecordKey[] }) {
           message={`This removes your ${names} from this phone and cannot be undone. Afterwards you can import a backup and restore your purchase.`}
           confirmLabel="Erase"
           isDestructive
-          onCancel={() => setIsConfirming(false)}
-          onConfirm={() => {
-            setIsConfirming(false);
-            void eraseUnreadableRecords(store);
-          }}
+          onClose={() => setIsConfirming(false)}
+          onConfirm={() => eraseUnreadableRecords(store)}
         />
       )}
     </Card>
@@ -66,7 +63,7 @@ function CorruptRecordCard({ recordKey }: { recordKey: DataRecordKey }) {
   const entriesFault = useStoreState(state => state.faults.entries);
   const [isConfirming, setIsConfirming] = useState(false);
   const [saveCopy, isSharing] = useExclusiveAction(() => shareCorruptRecord(store, recordKey));
-  const [recover, isRecovering] = useExclusiveAction(() => recoverRecord(store, recordKey));
+  const [confirmRecovery, isRecovering] = useExclusiveAction(() => recoverRecord(store, recordKey));
   const readableCount = useMemo(
     () =>
       Object.keys(entriesFault?.kind === 'corrupt' ? salvageEntries(entriesFault.rawText) : entries)
@@ -100,11 +97,8 @@ function CorruptRecordCard({ recordKey }: { recordKey: DataRecordKey }) {
           title={`${formatCount(readableCount, 'day')} can still be read`}
           message={`${consequence} The damaged data is kept on this phone.`}
           confirmLabel="Recover"
-          onCancel={() => setIsConfirming(false)}
-          onConfirm={() => {
-            setIsConfirming(false);
-            void recover();
-          }}
+          onClose={() => setIsConfirming(false)}
+          onConfirm={confirmRecovery}
         />
       )}
     </Card>
