@@ -9,6 +9,7 @@ import {
   pressButton,
   pressRadio,
   SAMPLE_RECORDS,
+  TODAY,
 } from './previewDriver';
 
 function getBalance(page) {
@@ -116,16 +117,26 @@ test('the app requests nothing from another origin', async ({ page, baseURL }) =
   expect([...origins]).toEqual([baseURL]);
 });
 
-test('reduced motion shows a sheet in its final position at once', async ({ page }) => {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
+/** Opens a sheet on a paused clock. Returns how far it moves after its first 80 ms. */
+async function measureSheetMovement(page, reducedMotion) {
+  await page.emulateMedia({ reducedMotion });
   await openPreview(page, { records: SAMPLE_RECORDS });
   await openTab(page, 'Settings');
+  await page.clock.pauseAt(new Date(`${TODAY}T18:00:00+01:00`));
   await pressButton(page, /^Starting balance/);
   const heading = page.getByRole('heading', { name: 'Starting balance' });
-  await page.evaluate(
-    () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-  );
+  await heading.waitFor();
+  await page.clock.runFor(80);
   const initialBox = await heading.boundingBox();
-  await page.waitForTimeout(400);
-  expect(await heading.boundingBox()).toEqual(initialBox);
+  await page.clock.runFor(400);
+  const finalBox = await heading.boundingBox();
+  return initialBox.y - finalBox.y;
+}
+
+test('a sheet slides in', async ({ page }) => {
+  expect(await measureSheetMovement(page, 'no-preference')).toBeGreaterThan(0);
+});
+
+test('reduced motion shows a sheet in its final position at once', async ({ page }) => {
+  expect(await measureSheetMovement(page, 'reduce')).toBe(0);
 });
